@@ -1,0 +1,3 @@
+export * from "./calendar";
+export * from "./formatDate";
+export * from "./types";

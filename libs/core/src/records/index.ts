@@ -1,0 +1,2 @@
+export * from "./editRecord";
+export * from "./ledgerRecords";
