@@ -1,0 +1,4 @@
+export * from "./csv";
+export * from "./exportSelection";
+export * from "./pdfHtml";
+export * from "./zip";

@@ -1,0 +1,4 @@
+export * from "./breakdown";
+export * from "./forecast";
+export * from "./monthlyNet";
+export * from "./periods";
