@@ -1,0 +1,4 @@
+export interface Haptics {
+    playImpactFeedback(): void;
+    playSelectionFeedback(): void;
+}

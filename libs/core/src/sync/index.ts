@@ -1,0 +1,4 @@
+export * from "./credentialsSchema";
+export * from "./mergeRecords";
+export * from "./recordsSchema";
+export * from "./syncError";
