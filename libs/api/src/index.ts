@@ -1,0 +1,3 @@
+export * from "./ecb/ecbRateSource";
+export * from "./webdav/webDavSyncStore";
+export type { LogCrypto } from "./webdav/recordLog";
