@@ -1,0 +1,2 @@
+export * from "./currencyNames";
+export * from "./i18n";
