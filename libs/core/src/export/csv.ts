@@ -55,6 +55,9 @@ export interface CsvContext {
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate as a formula. */
 const escapeFormula = (text: string): string => (/^\s*[=+\-@＝＋－＠]/.test(text) ? `'${text}` : text);
 
+/** Spreadsheets can also split an unquoted field at a semicolon or a tab. */
+const hasOtherDelimiter = (value: unknown): boolean => typeof value === "string" && /[;\t]/.test(value);
+
 const buildCsvRow = (entry: Entry, { conversion, chipsById, attachmentsByEntryId }: CsvContext): CsvRow => {
     const getChipLabel = (chipId: string | null): string => escapeFormula(chipsById[chipId ?? ""]?.label ?? "");
     const { refCurrency } = conversion;
@@ -81,5 +84,12 @@ const buildCsvRow = (entry: Entry, { conversion, chipsById, attachmentsByEntryId
 /** Returns one RFC 4180 line, with its line break, for each of entries, which must not be empty. */
 export const formatCsvRows = (entries: readonly Entry[], context: CsvContext): string => {
     const rows = entries.map((entry) => buildCsvRow(entry, context));
-    return Papa.unparse(rows, { columns: [...CSV_COLUMNS], header: false, newline: LINE_BREAK }) + LINE_BREAK;
+    return (
+        Papa.unparse(rows, {
+            columns: [...CSV_COLUMNS],
+            header: false,
+            newline: LINE_BREAK,
+            quotes: hasOtherDelimiter,
+        }) + LINE_BREAK
+    );
 };
