@@ -18,6 +18,13 @@ export const SwitchRow: FC<SwitchRowProps> = ({ label, description, value, isDis
             <AppText variant="bodyLarge">{label}</AppText>
             {description !== undefined && <Caption>{description}</Caption>}
         </Fill>
-        <Switch aria-label={label} hitSlop={12} value={value} disabled={isDisabled} onValueChange={onChange} />
+        <Switch
+            aria-label={label}
+            aria-disabled={isDisabled}
+            hitSlop={12}
+            value={value}
+            disabled={isDisabled}
+            onValueChange={onChange}
+        />
     </Row>
 );
