@@ -68,6 +68,7 @@ export const createTheme = (themeId: ThemeId): AppTheme => {
             outline: getNeutral(50, 60),
             outlineVariant: getNeutral(88, 26),
             error: getError(40, 80),
+            onError: getError(100, 20),
             errorContainer: getError(92, 25),
             onErrorContainer: getError(10, 90),
             backdrop: "#00000080",
