@@ -1,6 +1,6 @@
 import type { Chip } from "@gigtally/core";
 import { moveChip, setChipArchived } from "@gigtally/redux";
-import { type FC, type ReactElement, useRef } from "react";
+import { type FC, type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { EmptyState } from "../../components/EmptyState";
@@ -29,6 +29,11 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
     const { haptics } = useServices();
     // The id, not the index, identifies the dragged chip, because a sync can change the list during a drag.
     const draggedChipId = useRef<string | undefined>(undefined);
+
+    // The list resets its drag state only when a key changes. Without a new key after a drop at the starting position,
+    // the next drag of that row would be offset by the distance scrolled in between.
+    const [keyVersions, setKeyVersions] = useState<Record<string, number>>({});
+    const rows = chips.map((chip) => ({ chip, key: `${chip.id}:${keyVersions[chip.id] ?? 0}` }));
 
     const moveToIndex = (chip: Chip, toIndex: number): void => {
         const fromIndex = chips.indexOf(chip);
@@ -74,7 +79,12 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
     const endDrag = ({ from, to }: { from: number; to: number }): void => {
         const chip = chips.find(({ id }) => id === draggedChipId.current);
         draggedChipId.current = undefined;
-        if (chip !== undefined && from !== to) {
+        if (chip === undefined) {
+            return;
+        }
+        if (from === to) {
+            setKeyVersions({ ...keyVersions, [chip.id]: (keyVersions[chip.id] ?? 0) + 1 });
+        } else {
             moveToIndex(chip, to);
         }
     };
@@ -82,10 +92,12 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
     return (
         <DraggableFlatList
             testID="chip-list"
-            data={chips}
-            keyExtractor={(chip) => chip.id}
-            renderItem={({ item, drag, isActive }) => (
-                <ChipRow chip={item} actions={getRowActions(item)} isLifted={isActive} onDragStart={drag} />
+            data={rows}
+            // Every row stays mounted and measured, so a drag can cross the whole list.
+            initialNumToRender={rows.length}
+            keyExtractor={({ key }) => key}
+            renderItem={({ item: { chip }, drag, isActive }) => (
+                <ChipRow chip={chip} actions={getRowActions(chip)} isLifted={isActive} onDragStart={drag} />
             )}
             onDragBegin={beginDrag}
             onPlaceholderIndexChange={signalPositionChange}
