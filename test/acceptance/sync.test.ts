@@ -26,13 +26,15 @@ import {
 import { createSeededServices, launchStore, saveEntryChanges, saveNewEntry } from "../testStore";
 import { computeSha256, createTestSyncStore, startWebDavServer } from "../webDavServer";
 
+// Drops every delayed timer, so that no debounced sync runs between the syncs that a test starts.
+const startTimer = setTimeout;
+jest.spyOn(globalThis, "setTimeout").mockImplementation((callback, delayMs) =>
+    startTimer(delayMs > 0 ? () => {} : callback)
+);
+
 let server;
 
 beforeEach(async () => {
-    // Only setTimeout is faked, so that no debounced sync runs between the syncs that a test starts.
-    jest.useFakeTimers({
-        doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate", "setInterval", "clearInterval"],
-    });
     server = await startWebDavServer();
 });
 afterEach(() => server.stopServer());

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Reducer } from "@reduxjs/toolkit";
+import { setAutoFreeze } from "immer";
 import { addAttachmentListeners } from "./attachments/listeners";
 import { addBillingListeners } from "./billing/listeners";
 import { addExportListeners } from "./export/listeners";
@@ -7,6 +8,9 @@ import { addRateListeners } from "./rates/listeners";
 import { addReminderListeners } from "./reminders/listeners";
 import { addSyncListeners } from "./sync/listeners";
 import type { AppDispatch, AppStore, RootState, ThunkExtra } from "./types";
+
+// Immer would deep-freeze every loaded record during the first edit, which triples the time of that edit.
+setAutoFreeze(false);
 
 export const createStore = (reducer: Reducer<RootState>, extra: ThunkExtra): AppStore => {
     const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });

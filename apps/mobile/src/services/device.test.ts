@@ -25,3 +25,10 @@ it("accepts a locale without a region, currency or separator", () => {
 
     expect(device.getLocale()).toMatchObject({ regionCode: null, currencyCode: null, decimalSeparator: "." });
 });
+
+it.each([null, "Unknown/Zone"])("uses the system zone if timeZone is %s", (timeZone) => {
+    getLocales.mockReturnValue([{ languageTag: "en" }]);
+    getCalendars.mockReturnValue([{ timeZone }]);
+
+    expect(device.getLocale().timeZone).toBe("system");
+});

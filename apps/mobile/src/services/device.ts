@@ -1,4 +1,4 @@
-import type { Device } from "@gigtally/core";
+import { type Device, isSupportedTimeZone } from "@gigtally/core";
 import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
 import { Linking } from "react-native";
@@ -7,6 +7,7 @@ export const device: Device = {
     getLocale() {
         const locales = getLocales();
         const [{ regionCode, currencyCode, decimalSeparator }] = locales;
+        const [{ timeZone }] = getCalendars();
         return {
             languageTags: locales.map((locale) => locale.languageTag),
             // Android reports a missing region as an empty string.
@@ -14,7 +15,7 @@ export const device: Device = {
             currencyCode,
             decimalSeparator: decimalSeparator === "," ? "," : ".",
             // Hermes keeps a stale UTC offset after the zone changes, so its "system" zone is the last resort.
-            timeZone: getCalendars()[0].timeZone ?? "system",
+            timeZone: timeZone !== null && isSupportedTimeZone(timeZone) ? timeZone : "system",
         };
     },
     createId: randomUUID,

@@ -1,4 +1,4 @@
-import { type LedgerRecords, ledgerRecordsSchema, mergeRecords, SyncError } from "@gigtally/core";
+import { type LedgerRecords, mergeRecords, parseLedgerRecords, SyncError } from "@gigtally/core";
 import type { RemoteFile } from "./multistatus";
 import { MAX_FILE_BYTES, type WebDavClient } from "./webDavClient";
 
@@ -19,9 +19,9 @@ export interface RecordLog {
     appendRecords(records: LedgerRecords): Promise<void>;
 }
 
-const parseRecords = (text: string): LedgerRecords | "invalid" => {
+const parseRecords = async (text: string): Promise<LedgerRecords | "invalid"> => {
     try {
-        return ledgerRecordsSchema.parse(JSON.parse(text));
+        return await parseLedgerRecords(JSON.parse(text));
     } catch {
         return "invalid";
     }

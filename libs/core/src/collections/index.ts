@@ -1,1 +1,3 @@
 export * from "./groupItems";
+export * from "./mapInBatches";
+export * from "./memoizeResults";

@@ -1,4 +1,5 @@
-import { DateTime } from "luxon";
+import { DateTime, IANAZone } from "luxon";
+import { memoizeResults } from "../collections";
 import type { DateRange, IsoDate, IsoMonth, IsoTimestamp } from "./types";
 
 const parseDate = (date: IsoDate | IsoMonth): DateTime => DateTime.fromISO(date, { zone: "utc" });
@@ -11,12 +12,15 @@ const serializeDate = (dateTime: DateTime): IsoDate => {
     return date;
 };
 
+export const isSupportedTimeZone = (timeZone: string): boolean => IANAZone.create(timeZone).isValid;
+
 /** Returns the calendar date of timestamp in timeZone, an IANA zone name. */
 export const getLocalDate = (timestamp: IsoTimestamp, timeZone: string): IsoDate =>
     serializeDate(DateTime.fromISO(timestamp, { zone: timeZone }));
 
-export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
-    serializeDate(parseDate(date).plus({ days: dayCount }));
+export const addDays = memoizeResults((date: IsoDate, dayCount: number): IsoDate =>
+    serializeDate(parseDate(date).plus({ days: dayCount }))
+);
 
 /** Returns a negative count if endDate is before startDate. */
 export const countDaysBetween = (startDate: IsoDate, endDate: IsoDate): number =>

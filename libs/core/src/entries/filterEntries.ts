@@ -1,6 +1,5 @@
 import type { ChipsById } from "../chips";
 import { normalizeText } from "../text";
-import { getEntryChips } from "./autoName";
 import type { Entry, EntryKind, EntryStatus } from "./types";
 
 /** A null status or kind matches every entry. */
@@ -12,19 +11,38 @@ export interface LedgerFilter {
 
 export const EMPTY_LEDGER_FILTER: LedgerFilter = { status: null, kind: null, query: "" };
 
-const getSearchText = (entry: Entry, chipsById: ChipsById): string =>
-    normalizeText([entry.name, entry.notes, ...getEntryChips(entry, chipsById).map((chip) => chip.label)].join(" "));
+/** Entries are immutable, so each is normalized once instead of on every keystroke. */
+const searchTexts = new WeakMap<Entry, string>();
 
-const matchesTerms = (searchText: string, terms: readonly string[]): boolean =>
-    terms.every((term) => searchText.includes(term));
+const getSearchText = (entry: Entry): string => {
+    const searchText = searchTexts.get(entry) ?? normalizeText(`${entry.name} ${entry.notes}`);
+    searchTexts.set(entry, searchText);
+    return searchText;
+};
 
-/** Every word of filter.query must occur in the name, the notes or a chip label. */
-export const filterEntries = (entries: readonly Entry[], filter: LedgerFilter, chipsById: ChipsById): Entry[] => {
-    const terms = normalizeText(filter.query).split(" ").filter(Boolean);
+const filterByTerm = (entries: readonly Entry[], term: string, chipsById: ChipsById): Entry[] => {
+    const matchingChips = Object.values(chipsById).filter((chip) => normalizeText(chip.label).includes(term));
+    const chipIds = new Set<string | null>(matchingChips.map((chip) => chip.id));
     return entries.filter(
         (entry) =>
-            (filter.status === null || entry.status === filter.status) &&
-            (filter.kind === null || entry.kind === filter.kind) &&
-            (terms.length === 0 || matchesTerms(getSearchText(entry, chipsById), terms))
+            getSearchText(entry).includes(term) ||
+            chipIds.has(entry.platformId) ||
+            chipIds.has(entry.typeId) ||
+            chipIds.has(entry.categoryId)
+    );
+};
+
+/** Every word of query must occur in the name, the notes or a chip label. */
+export const filterEntries = (
+    entries: readonly Entry[],
+    { status, kind, query }: LedgerFilter,
+    chipsById: ChipsById
+): Entry[] => {
+    const terms = normalizeText(query).split(" ").filter(Boolean);
+    return terms.reduce(
+        (matches, term) => filterByTerm(matches, term, chipsById),
+        entries.filter(
+            (entry) => (status === null || entry.status === status) && (kind === null || entry.kind === kind)
+        )
     );
 };

@@ -1,5 +1,6 @@
+import { groupItems } from "../collections";
 import { type ConversionContext, convertEntry } from "../rates";
-import { compareStrings } from "../text";
+import { compareByCreation } from "../records";
 import type { Entry } from "./types";
 
 export const SORT_FIELDS = ["earnedDate", "amount", "deadline", "expectedPayDate"] as const;
@@ -10,26 +11,23 @@ export interface LedgerSort {
     dir: (typeof SORT_DIRECTIONS)[number];
 }
 
-const getSortValue = (entry: Entry, field: LedgerSort["field"], context: ConversionContext): string | number | null =>
-    field === "amount" ? (convertEntry(entry, context)?.toNumber() ?? null) : entry[field];
+const getSortValue = (
+    entry: Entry,
+    field: LedgerSort["field"],
+    context: ConversionContext
+): string | number | undefined =>
+    field === "amount" ? convertEntry(entry, context)?.toNumber() : (entry[field] ?? undefined);
 
 /** Entries without the sort value come last in both directions. Ties go by createdAt, then id. */
 export const sortEntries = (entries: readonly Entry[], sort: LedgerSort, context: ConversionContext): Entry[] => {
     const sign = sort.dir === "asc" ? 1 : -1;
-    return entries
-        .map((entry) => ({ entry, value: getSortValue(entry, sort.field, context) }))
-        .sort((left, right) => {
-            if (left.value === right.value) {
-                return (
-                    sign *
-                    (compareStrings(left.entry.createdAt, right.entry.createdAt) ||
-                        compareStrings(left.entry.id, right.entry.id))
-                );
-            }
-            if (left.value === null || right.value === null) {
-                return left.value === null ? 1 : -1;
-            }
-            return left.value < right.value ? -sign : sign;
-        })
-        .map(({ entry }) => entry);
+    // Many entries share a date, so sorting the groups takes far fewer comparisons than sorting the entries.
+    const groups = groupItems(entries, (entry) => getSortValue(entry, sort.field, context));
+    const sortValues = [...groups.keys()]
+        .filter((value) => value !== undefined)
+        .sort((left, right) => (left < right ? -sign : sign));
+    return [...sortValues, undefined].flatMap((value) => {
+        const tiedEntries = groups.get(value)?.sort(compareByCreation) ?? [];
+        return sort.dir === "asc" ? tiedEntries : tiedEntries.reverse();
+    });
 };

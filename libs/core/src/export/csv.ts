@@ -9,7 +9,7 @@ import { getExportedReceiptPath } from "./exportSelection";
 const BYTE_ORDER_MARK = "\uFEFF";
 const LINE_BREAK = "\r\n";
 
-const CSV_COLUMNS = [
+const ENTRY_COLUMNS = [
     "id",
     "kind",
     "name",
@@ -31,6 +31,9 @@ const CSV_COLUMNS = [
     "createdAt",
     "updatedAt",
     "deleted",
+] as const;
+
+const DERIVED_COLUMNS = [
     "receiptFiles",
     "platform",
     "incomeType",
@@ -41,10 +44,10 @@ const CSV_COLUMNS = [
     "netRefAmount",
 ] as const;
 
-type CsvRow = Record<(typeof CSV_COLUMNS)[number], string | boolean | null>;
+type CsvValue = string | boolean | null;
 
 /** The start of the file. The rows of formatCsvRows follow it. */
-export const CSV_HEADER = BYTE_ORDER_MARK + CSV_COLUMNS.join(",") + LINE_BREAK;
+export const CSV_HEADER = BYTE_ORDER_MARK + [...ENTRY_COLUMNS, ...DERIVED_COLUMNS].join(",") + LINE_BREAK;
 
 export interface CsvContext {
     conversion: ConversionContext;
@@ -55,41 +58,38 @@ export interface CsvContext {
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate as a formula. */
 const escapeFormula = (text: string): string => (/^\s*[=+\-@＝＋－＠]/.test(text) ? `'${text}` : text);
 
-/** Spreadsheets can also split an unquoted field at a semicolon or a tab. */
-const hasOtherDelimiter = (value: unknown): boolean => typeof value === "string" && /[;\t]/.test(value);
-
-const buildCsvRow = (entry: Entry, { conversion, chipsById, attachmentsByEntryId }: CsvContext): CsvRow => {
+const getDerivedValues = (
+    entry: Entry,
+    { conversion, chipsById, attachmentsByEntryId }: CsvContext
+): Record<(typeof DERIVED_COLUMNS)[number], CsvValue> => {
     const getChipLabel = (chipId: string | null): string => escapeFormula(chipsById[chipId ?? ""]?.label ?? "");
     const { refCurrency } = conversion;
     const value = convertEntry(entry, conversion);
+    const signedAmount = value && roundAmount(applyEntrySign(entry, value), refCurrency);
     const attachments = attachmentsByEntryId.get(entry.id) ?? [];
     return {
-        ...entry,
-        name: escapeFormula(entry.name),
-        notes: escapeFormula(entry.notes),
         receiptFiles: attachments.map((attachment) => getExportedReceiptPath(entry, attachment)).join(";"),
         platform: getChipLabel(entry.platformId),
         incomeType: getChipLabel(entry.typeId),
         expenseCategory: getChipLabel(entry.categoryId),
         refCurrency,
-        refAmount: value === null ? null : roundAmount(value, refCurrency),
-        rateDate: value === null ? null : getEntryRateDate(entry, conversion),
-        netRefAmount:
-            value === null || entry.status === "pitched"
-                ? null
-                : roundAmount(applyEntrySign(entry, value), refCurrency),
+        refAmount: signedAmount && signedAmount.replace("-", ""),
+        rateDate: value && getEntryRateDate(entry, conversion),
+        netRefAmount: entry.status === "pitched" ? null : signedAmount,
     };
+};
+
+const buildCsvRow = (entry: Entry, context: CsvContext): CsvValue[] => {
+    const derivedValues = getDerivedValues(entry, context);
+    const entryValues = ENTRY_COLUMNS.map((column) =>
+        column === "name" || column === "notes" ? escapeFormula(entry[column]) : entry[column]
+    );
+    return entryValues.concat(DERIVED_COLUMNS.map((column) => derivedValues[column]));
 };
 
 /** Returns one RFC 4180 line, with its line break, for each of entries, which must not be empty. */
 export const formatCsvRows = (entries: readonly Entry[], context: CsvContext): string => {
     const rows = entries.map((entry) => buildCsvRow(entry, context));
-    return (
-        Papa.unparse(rows, {
-            columns: [...CSV_COLUMNS],
-            header: false,
-            newline: LINE_BREAK,
-            quotes: hasOtherDelimiter,
-        }) + LINE_BREAK
-    );
+    // Quotes every value, because a spreadsheet can also split an unquoted one at a semicolon or a tab.
+    return Papa.unparse(rows, { quotes: true, newline: LINE_BREAK }) + LINE_BREAK;
 };

@@ -2,6 +2,7 @@ import type { Attachment } from "../attachments";
 import { type DateRange, isInRange, type IsoDate } from "../dates";
 import { type Entry, filterExpenses, filterIncome, type IncomeBasis } from "../entries";
 import { type ConversionContext, sumEntries, sumNetEntries, type Total } from "../rates";
+import { compareByCreation } from "../records";
 import { compareStrings } from "../text";
 
 export const EXPORT_FORMATS = ["csv", "pdf"] as const;
@@ -30,8 +31,7 @@ export const sortExportEntries = (entries: readonly Entry[], basis: IncomeBasis)
     [...entries].sort(
         (left, right) =>
             compareStrings(getExportDate(left, basis) ?? "", getExportDate(right, basis) ?? "") ||
-            compareStrings(left.createdAt, right.createdAt) ||
-            compareStrings(left.id, right.id)
+            compareByCreation(left, right)
     );
 
 /** Totals the whole ledger over range, so earned and received agree with the charts. basis decides the net. */

@@ -1,3 +1,4 @@
+import { memoizeResults } from "../collections";
 import type { Language } from "../settings";
 import { getDecimalPlaces } from "./currencies";
 import type { Decimal } from "./decimal";
@@ -8,15 +9,13 @@ const MAX_DOUBLE_DIGITS = 15;
 const RATE_SIGNIFICANT_DIGITS = 7;
 const MINUS_SIGN = "−";
 
-const numberFormats = new Map<string, Intl.NumberFormat>();
+/** The constructor is slow on Hermes. */
+const getNumberFormat = memoizeResults(
+    (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options)
+);
 
-/** Formats value with a cached Intl.NumberFormat, whose constructor is slow on Hermes. */
-export const formatNumber = (value: number, locale: string, options: Intl.NumberFormatOptions = {}): string => {
-    const cacheKey = locale + JSON.stringify(options);
-    const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
-    numberFormats.set(cacheKey, numberFormat);
-    return numberFormat.format(value);
-};
+export const formatNumber = (value: number, locale: string, options: Intl.NumberFormatOptions = {}): string =>
+    getNumberFormat(locale, options).format(value);
 
 export const formatMoney = (value: Decimal, currency: string, locale: string): string => {
     const roundedAmount = roundAmount(value, currency);

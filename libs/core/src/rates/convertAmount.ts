@@ -17,6 +17,12 @@ export const convertAmount = (
     }
     const fromRate = getEuroRate(fromCurrency, rates);
     const toRate = getEuroRate(toCurrency, rates);
+    if (fromRate === null || toRate === null) {
+        return null;
+    }
+    // Scales both sides so that the divisor is an integer, for which BigNumber divides much faster.
+    const [integerDigits, fractionDigits = ""] = fromRate.split(".");
+    const dividend = createDecimal(`${amount}e${fractionDigits.length}`).times(toRate);
     // Division is the only inexact step, so it comes last.
-    return fromRate === null || toRate === null ? null : createDecimal(amount).times(toRate).dividedBy(fromRate);
+    return dividend.dividedBy(integerDigits + fractionDigits);
 };

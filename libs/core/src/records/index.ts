@@ -1,2 +1,3 @@
+export * from "./compareByCreation";
 export * from "./editRecord";
 export * from "./ledgerRecords";

@@ -18,7 +18,7 @@ export interface NotificationChanges {
 }
 
 const includesNotification = (notifications: readonly ReminderNotification[], target: ReminderNotification): boolean =>
-    notifications.some((notification) => isEqual(notification, target));
+    notifications.some((notification) => notification.id === target.id && isEqual(notification, target));
 
 /**
  * Returns the changes that make the OS's scheduledNotifications match expectedNotifications, which is soonest first.

@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
-import { addDays, getLocalDate, type IsoDate, type IsoTimestamp } from "../dates";
+import { memoizeResults } from "../collections";
+import { addDays, type IsoDate, type IsoTimestamp } from "../dates";
 import type { Entry, EntryDraft, LeadDays } from "../entries";
 import { compareStrings } from "../text";
 
@@ -24,11 +25,12 @@ export interface Reminder {
 }
 
 /** Returns 9:00 in timeZone, leadDays calendar days before dueDate. */
-export const getReminderTime = (dueDate: IsoDate, leadDays: LeadDays, timeZone: string): IsoTimestamp =>
+export const getReminderTime = memoizeResults((dueDate: IsoDate, leadDays: LeadDays, timeZone: string): IsoTimestamp =>
     DateTime.fromISO(addDays(dueDate, -leadDays), { zone: timeZone })
         .set({ hour: REMINDER_HOUR })
         .toJSDate()
-        .toISOString();
+        .toISOString()
+);
 
 /** Returns the reminders of unpaid entries that fire today or later, soonest first. */
 export const deriveReminders = (entries: readonly Entry[], today: IsoDate, timeZone: string): Reminder[] => {
@@ -37,7 +39,7 @@ export const deriveReminders = (entries: readonly Entry[], today: IsoDate, timeZ
         unpaidEntries.flatMap((entry) => {
             const dueDate = entry[REMINDER_FIELDS[kind].dateField];
             const leadDays = entry[REMINDER_FIELDS[kind].leadDaysField];
-            if (dueDate === null || leadDays === null || dueDate < today) {
+            if (dueDate === null || leadDays === null || dueDate < addDays(today, leadDays)) {
                 return [];
             }
             return {
@@ -48,9 +50,7 @@ export const deriveReminders = (entries: readonly Entry[], today: IsoDate, timeZ
                 fireAt: getReminderTime(dueDate, leadDays, timeZone),
             };
         })
-    )
-        .filter((reminder) => getLocalDate(reminder.fireAt, timeZone) >= today)
-        .sort((left, right) => compareStrings(left.fireAt, right.fireAt) || compareStrings(left.id, right.id));
+    ).sort((left, right) => compareStrings(left.fireAt, right.fireAt) || compareStrings(left.id, right.id));
 };
 
 export type ReminderState =

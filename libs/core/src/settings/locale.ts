@@ -7,7 +7,7 @@ export interface DeviceLocale {
     regionCode: string | null;
     currencyCode: string | null;
     decimalSeparator: "." | ",";
-    /** An IANA zone name. */
+    /** An IANA zone name, or "system". */
     timeZone: string;
 }
 

@@ -9,6 +9,20 @@ import { compareCanonicalJson, mergeFields } from "./mergeFields";
 const getRecordId = (record: { id: string }): string => record.id;
 const getSnapshotDate = (snapshot: RateSnapshot): string => snapshot.date;
 
+/** Records are immutable and each sync compares the same pairs again, so an equal pair is compared only once. */
+const equalRecords = new WeakMap<object, object>();
+
+const isEqualRecord = (record: object, otherRecord: object | undefined): boolean => {
+    if (otherRecord === undefined || record === otherRecord) {
+        return record === otherRecord;
+    }
+    const areEqual = equalRecords.get(record) === otherRecord || isEqual(record, otherRecord);
+    if (areEqual) {
+        equalRecords.set(record, otherRecord);
+    }
+    return areEqual;
+};
+
 const preferTombstone = <T extends Entry | Attachment>(left: T, right: T): T =>
     (Number(left.deleted) - Number(right.deleted) || compareCanonicalJson(left, right)) >= 0 ? left : right;
 
@@ -27,7 +41,7 @@ const mergeEntries = (left: Entry, right: Entry): Entry => {
     return { ...merged, fixedRate: rateSide?.fixedRate ?? null };
 };
 
-const mergeByKey = <T>(
+const mergeByKey = <T extends object>(
     recordLists: readonly (readonly T[])[],
     getKey: (record: T) => string,
     mergeVersions: (left: T, right: T) => T
@@ -39,7 +53,7 @@ const mergeByKey = <T>(
             const existingRecord = mergedRecords.get(key);
             if (existingRecord === undefined) {
                 mergedRecords.set(key, record);
-            } else if (!isEqual(existingRecord, record)) {
+            } else if (!isEqualRecord(existingRecord, record)) {
                 mergedRecords.set(key, mergeVersions(existingRecord, record));
             }
         }
@@ -73,9 +87,13 @@ export const mergeRecords = (recordSets: readonly LedgerRecords[]): LedgerRecord
     };
 };
 
-const filterChanged = <T>(records: readonly T[], baseRecords: readonly T[], getKey: (record: T) => string): T[] => {
+const filterChanged = <T extends object>(
+    records: readonly T[],
+    baseRecords: readonly T[],
+    getKey: (record: T) => string
+): T[] => {
     const baseByKey = new Map(baseRecords.map((record) => [getKey(record), record]));
-    return records.filter((record) => !isEqual(record, baseByKey.get(getKey(record))));
+    return records.filter((record) => !isEqualRecord(record, baseByKey.get(getKey(record))));
 };
 
 /** Returns the members of records that baseRecords lacks or holds with another value. */

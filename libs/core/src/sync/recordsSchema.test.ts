@@ -1,18 +1,19 @@
 import { buildAttachment, buildEntry, buildRecords } from "@gigtally/test/builders";
-import { ledgerRecordsSchema } from "./recordsSchema";
+import { ZodError } from "zod";
+import { parseLedgerRecords } from "./recordsSchema";
 
-it("keeps unknown fields", () => {
+it("keeps unknown fields", async () => {
     const records = buildRecords({ entries: [buildEntry({ invoiceNumber: 7 })] });
 
-    expect(ledgerRecordsSchema.parse(records)).toEqual(records);
+    expect(await parseLedgerRecords(records)).toEqual(records);
 });
 
-it("accepts a combination of fields that the form would refuse", () => {
-    expect(
-        ledgerRecordsSchema.safeParse(
+it("accepts a combination of fields that the form would refuse", async () => {
+    await expect(
+        parseLedgerRecords(
             buildRecords({ entries: [buildEntry({ kind: "expense", amountMinor: null, deadline: "2024-05-10" })] })
-        ).success
-    ).toBe(true);
+        )
+    ).resolves.toHaveProperty("entries.length", 1);
 });
 
 it.each([
@@ -21,12 +22,12 @@ it.each([
     { earnedDate: "2024-02-30" },
     { currency: "usd" },
     { id: "../a" },
-])("rejects an entry with %j", (fields) => {
-    expect(ledgerRecordsSchema.safeParse(buildRecords({ entries: [buildEntry(fields)] })).success).toBe(false);
+])("rejects an entry with %j", async (fields) => {
+    await expect(parseLedgerRecords(buildRecords({ entries: [buildEntry(fields)] }))).rejects.toBeInstanceOf(ZodError);
 });
 
-it("rejects an attachment whose localUri is outside the receipts directory", () => {
+it("rejects an attachment whose localUri is outside the receipts directory", async () => {
     const attachment = { ...buildAttachment(buildEntry()), localUri: "backups/ledger.json" };
 
-    expect(ledgerRecordsSchema.safeParse(buildRecords({ attachments: [attachment] })).success).toBe(false);
+    await expect(parseLedgerRecords(buildRecords({ attachments: [attachment] }))).rejects.toBeInstanceOf(ZodError);
 });

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { getReceiptPath } from "../attachments";
 import { CHIP_KINDS } from "../chips";
+import { mapInBatches } from "../collections";
 import { ENTRY_KINDS, ENTRY_STATUSES, LEAD_DAYS_OPTIONS, RATE_MODES } from "../entries";
 import { currencySchema, positiveDecimalSchema } from "../money";
 import { BASE_CURRENCY } from "../rates";
@@ -69,10 +70,20 @@ const snapshotSchema = z.looseObject({
     fetchedAt: timestampSchema,
 });
 
-/** Checks field types only, because a merge can combine fields that the form would refuse. Keeps unknown fields. */
-export const ledgerRecordsSchema: z.ZodType<LedgerRecords> = z.object({
-    entries: z.array(entrySchema),
-    chips: z.array(chipSchema),
-    attachments: z.array(attachmentSchema),
-    fixedSnapshots: z.array(snapshotSchema),
+const parseList = async <Item>(itemSchema: z.ZodType<Item>, list: unknown): Promise<Item[]> => {
+    const batches = await mapInBatches(z.array(z.unknown()).parse(list), (batch) =>
+        batch.map((item) => itemSchema.parse(item))
+    );
+    return batches.flat();
+};
+
+/**
+ * Rejects unless data is a LedgerRecords value. It checks field types only, because a merge can combine fields that
+ * the form would refuse, and it keeps unknown fields.
+ */
+export const parseLedgerRecords = async (data: Record<string, unknown>): Promise<LedgerRecords> => ({
+    entries: await parseList(entrySchema, data.entries),
+    chips: await parseList(chipSchema, data.chips),
+    attachments: await parseList(attachmentSchema, data.attachments),
+    fixedSnapshots: await parseList(snapshotSchema, data.fixedSnapshots),
 });

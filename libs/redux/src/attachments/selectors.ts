@@ -1,4 +1,4 @@
-import { type Attachment, compareStrings, groupItems } from "@gigtally/core";
+import { type Attachment, compareByCreation, groupItems } from "@gigtally/core";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../types";
 
@@ -10,9 +10,7 @@ export const selectAttachmentsByEntryId = createSelector(
     (entities) => {
         const attachments = Object.values(entities)
             .filter((attachment) => !attachment.deleted)
-            .sort(
-                (left, right) => compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id)
-            );
+            .sort(compareByCreation);
         return groupItems(attachments, (attachment) => attachment.entryId);
     }
 );

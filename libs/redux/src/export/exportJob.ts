@@ -1,9 +1,7 @@
-import type { Attachment, Entry, ExportOptions, Services } from "@gigtally/core";
+import { type Attachment, type Entry, type ExportOptions, mapInBatches, type Services } from "@gigtally/core";
 import type { RootState } from "../types";
 
 export const EXPORT_DIRECTORY = "exports";
-
-const BATCH_SIZE = 250;
 
 export interface ExportJob {
     /** The state when the export started, so that a concurrent edit or sync cannot make the file inconsistent. */
@@ -19,17 +17,14 @@ export interface ExportJob {
     advanceProgress(stepCount: number): void;
 }
 
-/** Concatenates the text of job.entries in batches, and lets the screen update between them. */
+/** Concatenates the text of job.entries in batches, and reports progress. */
 export const formatEntriesInBatches = async (
     job: ExportJob,
     formatBatch: (entries: Entry[]) => string
 ): Promise<string> => {
-    const parts: string[] = [];
-    for (let startIndex = 0; startIndex < job.entries.length; startIndex += BATCH_SIZE) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        const batch = job.entries.slice(startIndex, startIndex + BATCH_SIZE);
-        parts.push(formatBatch(batch));
+    const parts = await mapInBatches(job.entries, (batch) => {
         job.advanceProgress(batch.length);
-    }
+        return formatBatch(batch);
+    });
     return parts.join("");
 };
