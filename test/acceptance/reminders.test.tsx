@@ -1,7 +1,7 @@
 import { addDays } from "@gigtally/core";
 import { act, screen } from "@testing-library/react-native";
 import { buildEntry } from "../builders";
-import { changeAppState, renderApp } from "../renderApp";
+import { changeAppState, renderApp, restartApp } from "../renderApp";
 import {
     expectText,
     openEditForm,
@@ -64,6 +64,14 @@ describe("a payment reminder with a 3-day lead", () => {
         await selectMenuItem(/^Language:/, "日本語");
 
         expect(getScheduled()).toMatchObject([{ body: "入金予定日は5月20日です。" }]);
+    });
+
+    it("opens its case when the tap launches the app", async () => {
+        services.notifications.addTapListener = (listener) => listener(getScheduled()[0].entryId);
+
+        await restartApp(services);
+
+        expectText("3 days before");
     });
 
     it("opens its case when tapped", async () => {

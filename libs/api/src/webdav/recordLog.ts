@@ -63,6 +63,9 @@ export const createRecordLog = (client: WebDavClient, crypto: LogCrypto): Record
 
     const uploadFile = async (records: LedgerRecords): Promise<{ path: string; text: string }> => {
         const text = JSON.stringify(records);
+        if (new TextEncoder().encode(text).length > MAX_FILE_BYTES) {
+            throw new SyncError("failed", `records exceed ${MAX_FILE_BYTES} bytes, so no reader would accept the file`);
+        }
         const name = `${crypto.createId()}.${await crypto.computeSha256(text)}.json`;
         const path = LOG_DIRECTORY + name;
         try {

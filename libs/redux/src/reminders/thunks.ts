@@ -4,7 +4,7 @@ import { getCurrentTimestamp } from "../clock";
 import { selectLanguage } from "../settings/selectors";
 import type { AppThunk } from "../types";
 import { selectReminderNotifications } from "./selectors";
-import { permissionChecked, selectHasNotificationPermission } from "./slice";
+import { permissionChecked } from "./slice";
 
 /** Names the channel in the app's language and reads the permission, which the user can change in the system settings. */
 export const prepareNotifications =
@@ -27,7 +27,7 @@ export const reconcileReminders =
     (): AppThunk<Promise<void>> =>
     async (_dispatch, getState, { notifications }) => {
         const scheduled = await notifications.listScheduledNotifications();
-        const expected = selectHasNotificationPermission(getState()) ? selectReminderNotifications(getState()) : [];
+        const expected = (await notifications.hasPermission()) ? selectReminderNotifications(getState()) : [];
         const { idsToCancel, notificationsToSchedule } = getNotificationChanges(
             expected,
             scheduled,
