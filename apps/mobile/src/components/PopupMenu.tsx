@@ -1,4 +1,5 @@
 import { type FC, Fragment, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Divider, Menu } from "react-native-paper";
 
 export interface PopupMenuItem {
@@ -16,6 +17,7 @@ interface PopupMenuProps {
 
 /** Mounts the Menu only while it is open, because a Menu that is mounted hidden can close itself. */
 export const PopupMenu: FC<PopupMenuProps> = ({ items, renderAnchor }) => {
+    const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     const anchor = renderAnchor(() => setIsOpen(true));
     if (!isOpen) {
@@ -30,6 +32,7 @@ export const PopupMenu: FC<PopupMenuProps> = ({ items, renderAnchor }) => {
             visible
             anchor={anchor}
             anchorPosition="bottom"
+            overlayAccessibilityLabel={t("common.close")}
             contentStyle={{ borderRadius: 12 }}
             onDismiss={() => setIsOpen(false)}
         >

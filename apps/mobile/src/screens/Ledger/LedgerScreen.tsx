@@ -1,8 +1,8 @@
 import { EMPTY_LEDGER_FILTER, type Entry } from "@gigtally/core";
-import { refreshRatesManually, selectHasEntries, selectLedgerEntries } from "@gigtally/redux";
+import { refreshRatesManually, selectHasEntries, selectLedgerEntries, selectLedgerSort } from "@gigtally/redux";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { type FC, useDeferredValue, useState } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { type FC, useDeferredValue, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FAB } from "react-native-paper";
 import { AppButton, AppIconButton } from "../../components/AppButton";
@@ -33,6 +33,10 @@ export const LedgerScreen: FC = () => {
     const deferredFilter = useDeferredValue(filter);
     const entries = useAppSelector((state) => selectLedgerEntries(state, deferredFilter));
     const hasEntries = useAppSelector(selectHasEntries);
+    const sort = useAppSelector(selectLedgerSort);
+    const listRef = useRef<FlashListRef<Entry>>(null);
+
+    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sort, deferredFilter]);
 
     const openNewEntry = (): void => navigation.navigate("EntryForm");
     const toggleSearch = (): void => {
@@ -79,6 +83,7 @@ export const LedgerScreen: FC = () => {
                 />
             )}
             <FlashList
+                ref={listRef}
                 testID="ledger-list"
                 data={entries}
                 renderItem={renderEntry}
