@@ -3,6 +3,7 @@ import { type ReportOptions, selectBreakdown } from "@gigtally/redux";
 import type { FC } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
+import Svg from "react-native-svg";
 import { useTheme } from "styled-components/native";
 import { VictoryPie } from "victory-native";
 import { AppText } from "../../components/AppText";
@@ -34,8 +35,9 @@ export const BreakdownChart: FC<{ chipKind: ChipKind; options: ReportOptions }> 
             summary={legend.map(({ name, amount, percentage }) => `${name}: ${amount}, ${percentage}`).join("; ")}
         >
             <Column>
-                <Row style={{ justifyContent: "center" }}>
+                <Svg width={DONUT_SIZE} height={DONUT_SIZE} style={{ alignSelf: "center" }}>
                     <VictoryPie
+                        standalone={false}
                         data={legend}
                         y="share"
                         width={DONUT_SIZE}
@@ -45,7 +47,7 @@ export const BreakdownChart: FC<{ chipKind: ChipKind; options: ReportOptions }> 
                         labels={() => null}
                         style={{ data: { fill: ({ datum }) => datum.color, stroke: colors.card, strokeWidth: 2 } }}
                     />
-                </Row>
+                </Svg>
                 {legend.map(({ name, amount, percentage, color }, index) => (
                     <Row key={index}>
                         <Icon source="circle" size={12} color={color} />

@@ -41,8 +41,7 @@ export const ChartPanel: FC<PropsWithChildren<ChartPanelProps>> = ({
                 <AppText color="onSurfaceVariant">{emptyMessage}</AppText>
             ) : (
                 <View accessible role="img" aria-label={summary}>
-                    {/* Victory's container would claim the touches that scroll the screen. */}
-                    <View style={{ pointerEvents: "none" }}>{children}</View>
+                    {children}
                 </View>
             )}
             <UnconvertedNote total={total} />

@@ -2,11 +2,11 @@ import { selectForecast } from "@gigtally/redux";
 import type { FC } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
-import { VictoryArea, VictoryAxis, VictoryChart } from "victory-native";
+import { VictoryArea } from "victory-native";
 import { useAppSelector } from "../../hooks/store";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ChartPanel } from "./ChartPanel";
-import { useChartLayout } from "./useChartLayout";
+import { TimeChart } from "./TimeChart";
 
 const TICK_DAY_INDEXES = [0, 40, 80];
 
@@ -15,12 +15,12 @@ export const ForecastChart: FC = () => {
     const { colors } = useTheme();
     const { formatDate, formatMoney } = useFormatters();
     const { points, closingTotal, pastDueValue, entryCount } = useAppSelector(selectForecast);
-    const data = points.map(({ value }, index) => ({ x: index, y: value.toNumber() }));
-    const { chartProps, timeAxisProps, valueAxisProps } = useChartLayout(data.map(({ y }) => y));
+    const data = points.map(({ date, value }, index) => ({
+        x: index,
+        y: value.toNumber(),
+        tickLabel: index === 0 ? t("charts.today") : formatDate(date, "monthDay"),
+    }));
     const changedPoints = points.filter((point, index) => !points[index - 1]?.value.equals(point.value));
-    const tickLabels = points
-        .filter((_, index) => TICK_DAY_INDEXES.includes(index))
-        .map(({ date }, index) => (index === 0 ? t("charts.today") : formatDate(date, "monthDay")));
     return (
         <ChartPanel
             title={t("charts.forecast")}
@@ -36,9 +36,7 @@ export const ForecastChart: FC = () => {
                 .map(({ date, value }) => `${formatDate(date, "monthDay")}: ${formatMoney(value)}`)
                 .join("; ")}
         >
-            <VictoryChart {...chartProps} domainPadding={{ y: 4 }}>
-                <VictoryAxis {...valueAxisProps} />
-                <VictoryAxis {...timeAxisProps} tickValues={TICK_DAY_INDEXES} tickFormat={tickLabels} />
+            <TimeChart points={data} tickIndexes={TICK_DAY_INDEXES}>
                 <VictoryArea
                     data={data}
                     interpolation="stepAfter"
@@ -46,7 +44,7 @@ export const ForecastChart: FC = () => {
                         data: { stroke: colors.primary, strokeWidth: 2, fill: colors.primary, fillOpacity: 0.14 },
                     }}
                 />
-            </VictoryChart>
+            </TimeChart>
         </ChartPanel>
     );
 };

@@ -2,19 +2,25 @@ import { type ReportOptions, selectMonthlyNet } from "@gigtally/redux";
 import type { FC } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "styled-components/native";
-import { VictoryAxis, VictoryBar, VictoryChart } from "victory-native";
+import { VictoryBar } from "victory-native";
 import { useAppSelector } from "../../hooks/store";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ChartPanel } from "./ChartPanel";
-import { useChartLayout } from "./useChartLayout";
+import { TimeChart } from "./TimeChart";
+
+/** Twelve labels would collide on a phone. */
+const TICK_MONTH_INDEXES = [1, 3, 5, 7, 9, 11];
 
 export const MonthlyNetChart: FC<{ options: ReportOptions }> = ({ options }) => {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const { formatDate, formatMoney } = useFormatters();
     const { months, total, entryCount } = useAppSelector((state) => selectMonthlyNet(state, options));
-    const bars = months.map(({ month, value }) => ({ x: month, y: value.toNumber() }));
-    const { chartProps, timeAxisProps, valueAxisProps } = useChartLayout(bars.map(({ y }) => y));
+    const bars = months.map(({ month, value }, index) => ({
+        x: index,
+        y: value.toNumber(),
+        tickLabel: formatDate(month, "month"),
+    }));
     const monthNames = months.map(({ month }) => formatDate(month, "yearMonth"));
     return (
         <ChartPanel
@@ -25,19 +31,13 @@ export const MonthlyNetChart: FC<{ options: ReportOptions }> = ({ options }) => 
             emptyMessage={t("charts.monthlyNetEmpty")}
             summary={months.map(({ value }, index) => `${monthNames[index]}: ${formatMoney(value)}`).join("; ")}
         >
-            <VictoryChart {...chartProps} domainPadding={{ x: 14 }}>
-                <VictoryAxis {...valueAxisProps} />
-                {/* Twelve labels would collide on a phone. */}
-                <VictoryAxis
-                    {...timeAxisProps}
-                    tickFormat={(month: string, index: number) => (index % 2 === 1 ? formatDate(month, "month") : "")}
-                />
+            <TimeChart points={bars} tickIndexes={TICK_MONTH_INDEXES}>
                 <VictoryBar
                     data={bars}
                     barRatio={0.8}
                     style={{ data: { fill: ({ datum }) => (datum.y < 0 ? colors.error : colors.primary) } }}
                 />
-            </VictoryChart>
+            </TimeChart>
         </ChartPanel>
     );
 };
