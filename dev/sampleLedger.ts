@@ -7,7 +7,14 @@ import {
     type Services,
     STARTER_CHIP_IDS as CHIP_IDS,
 } from "@gigtally/core";
-import { completeFirstLaunch, openStore, recordsUpserted, selectHasEntries, waitForStorage } from "@gigtally/redux";
+import {
+    completeFirstLaunch,
+    openStore,
+    recordsUpserted,
+    selectHasEntries,
+    settingsChanged,
+    waitForStorage,
+} from "@gigtally/redux";
 import { createSampleSnapshot } from "./fakes/sampleRateSource";
 
 type SampleFields = Partial<EntryFields> & Pick<EntryFields, "name" | "earnedDate">;
@@ -134,7 +141,7 @@ const listEntriesOfPastMonth = (earnedDate: IsoDate, monthIndex: number): Sample
     ];
 };
 
-/** Completes the first launch and stores a year of entries. It does nothing to a ledger that has entries. */
+/** Completes the first launch in EUR and stores a year of entries. It does nothing to a ledger that has entries. */
 export const loadSampleLedger = async (services: Services): Promise<void> => {
     const result = await openStore(services);
     if (!("store" in result) || selectHasEntries(result.store.getState())) {
@@ -156,6 +163,7 @@ export const loadSampleLedger = async (services: Services): Promise<void> => {
             now
         )
     );
+    result.store.dispatch(settingsChanged({ refCurrency: DEFAULT_FIELDS.currency }));
     result.store.dispatch(completeFirstLaunch());
     result.store.dispatch(recordsUpserted({ entries, fixedSnapshots: Object.values(fixedSnapshots) }));
     await result.store.dispatch(waitForStorage());

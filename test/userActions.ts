@@ -7,7 +7,7 @@ export const triggerEvent = async (element, eventName, ...eventArguments) => {
     await advanceTime();
 };
 
-export const pressElement = (element) => triggerEvent(element, "press");
+const pressElement = (element) => triggerEvent(element, "press");
 
 export const pressButton = (name, container = screen) => pressElement(container.getByRole("button", { name }));
 

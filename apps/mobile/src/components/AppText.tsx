@@ -14,7 +14,7 @@ export const AppText: FC<TextProps<never> & { color?: TextColor }> = ({
     return (
         <Text
             variant={variant}
-            style={[{ color: colors[color], flexShrink: 1, fontVariant: ["tabular-nums"] }, style]}
+            style={[{ color: colors[color], flexShrink: 1, maxWidth: "100%", fontVariant: ["tabular-nums"] }, style]}
             {...props}
         />
     );
@@ -26,4 +26,17 @@ export const Caption: FC<TextProps<never>> = (props) => (
 
 export const SectionTitle: FC<TextProps<never> & { color?: TextColor }> = (props) => (
     <AppText role="heading" variant="titleSmall" color="onSurfaceVariant" {...props} />
+);
+
+/** The count of characters that fit a 320 dp screen at the full size of LargeAmount. */
+const FULL_SIZE_LENGTH = 14;
+
+/** A screen's headline amount. A long one shrinks, because a number that wraps is easy to misread. */
+export const LargeAmount: FC<{ children: string; color?: TextColor; testID?: string }> = (props) => (
+    <AppText
+        variant="headlineLarge"
+        maxFontSizeMultiplier={1}
+        style={{ fontWeight: "500", fontSize: 32 * Math.min(1, FULL_SIZE_LENGTH / props.children.length) }}
+        {...props}
+    />
 );

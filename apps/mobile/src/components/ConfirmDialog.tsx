@@ -42,7 +42,7 @@ export const ConfirmDialog: FC<PropsWithChildren<ConfirmDialogProps>> = ({
                     borderColor: colors.outlineVariant,
                 }}
             >
-                <Dialog.Title>{title}</Dialog.Title>
+                <Dialog.Title style={{ fontSize: 20, lineHeight: 28 }}>{title}</Dialog.Title>
                 <Dialog.Content style={{ gap: 12 }}>
                     {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
                     {children}

@@ -4,38 +4,31 @@ import type { FC } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../hooks/store";
 import { useFormatters } from "../hooks/useFormatters";
-import { AppText, Caption } from "./AppText";
+import { AppText, Caption, LargeAmount } from "./AppText";
 import { IconText } from "./IconText";
-import { Row } from "./layout";
+import { WrapRow } from "./layout";
 import { RATE_STATE_ICONS } from "./RateNote";
 
 /** The amount in the entry's own currency. */
-export const EntryAmount: FC<{ entry: Entry; variant?: "titleMedium" | "headlineLarge" }> = ({
-    entry,
-    variant = "titleMedium",
-}) => {
+export const EntryAmount: FC<{ entry: Entry; isLarge?: boolean }> = ({ entry, isLarge = false }) => {
     const { t } = useTranslation();
     const { formatMoney } = useFormatters();
     const amount = getSignedAmount(entry);
-    return (
-        <AppText
-            variant={variant}
-            color={amount === null ? "onSurfaceVariant" : "onSurface"}
-            style={{ fontWeight: amount === null ? "400" : "500" }}
-        >
-            {amount === null ? t("entry.noValue") : formatMoney(amount, entry.currency)}
-        </AppText>
-    );
+    if (amount === null) {
+        return <Caption variant="bodyLarge">{t("entry.noValue")}</Caption>;
+    }
+    const text = formatMoney(amount, entry.currency);
+    return isLarge ? <LargeAmount>{text}</LargeAmount> : <AppText variant="titleMedium">{text}</AppText>;
 };
 
-/** The first line of a card: the name and the amount. */
+/** The first line of a card: the name and the amount. A long amount moves to a line of its own. */
 export const EntryHeadline: FC<{ entry: Entry }> = ({ entry }) => (
-    <Row $align="flex-start" $gap={12}>
-        <AppText testID="entry-name" variant="titleMedium" numberOfLines={2} style={{ flex: 1, minWidth: "30%" }}>
+    <WrapRow $align="flex-start" $gap={12} $rowGap={0}>
+        <AppText testID="entry-name" variant="titleMedium" numberOfLines={2} style={{ flexGrow: 1, flexBasis: "45%" }}>
             {entry.name}
         </AppText>
         <EntryAmount entry={entry} />
-    </Row>
+    </WrapRow>
 );
 
 /** The amount in the reference currency, if the entry has an amount in another currency. */

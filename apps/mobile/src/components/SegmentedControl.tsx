@@ -43,6 +43,7 @@ export const SegmentedControl = <Value extends string>({
             >
                 <AppText
                     variant="labelLarge"
+                    maxFontSizeMultiplier={1.3}
                     style={{ textAlign: "center", fontWeight: option === value ? "700" : "500" }}
                 >
                     {getLabel(option)}

@@ -2,7 +2,7 @@ import isEqual from "fast-deep-equal";
 import type { IsoTimestamp } from "../dates";
 
 /** iOS keeps at most 64 scheduled notifications. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 
 export interface ReminderNotification {
     id: string;

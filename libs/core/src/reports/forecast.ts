@@ -4,7 +4,7 @@ import { type Entry, filterIncome } from "../entries";
 import type { Decimal } from "../money";
 import { addTotals, type ConversionContext, sumEntries, sumNetEntries, type Total } from "../rates";
 
-export const FORECAST_DAY_COUNT = 90;
+const FORECAST_DAY_COUNT = 90;
 const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
 export interface Forecast {

@@ -3,7 +3,7 @@ import { selectAwaitingEntries, selectAwaitingGroups, selectAwaitingTotal } from
 import { FlashList } from "@shopify/flash-list";
 import { type FC, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, SectionTitle } from "../../components/AppText";
+import { AppText, LargeAmount, SectionTitle } from "../../components/AppText";
 import { EmptyState } from "../../components/EmptyState";
 import { Column, HeroPanel, SplitRow } from "../../components/layout";
 import { MarkPaidDialog } from "../../components/MarkPaidDialog";
@@ -26,9 +26,9 @@ const TotalOwed: FC = () => {
             <AppText variant="bodySmall" color="onHero">
                 {t("awaiting.totalOwed", { count })}
             </AppText>
-            <AppText testID="awaiting-total" variant="headlineLarge" color="onHero" style={{ fontWeight: "500" }}>
+            <LargeAmount testID="awaiting-total" color="onHero">
                 {formatMoney(total.value)}
-            </AppText>
+            </LargeAmount>
             <UnconvertedNote total={total} color="onHero" />
         </HeroPanel>
     );

@@ -61,7 +61,7 @@ const CaseDetail: FC<{ entry: Entry }> = ({ entry }) => {
                         {entry.name}
                     </AppText>
                     <WrapRow $gap={12}>
-                        <EntryAmount entry={entry} variant="headlineLarge" />
+                        <EntryAmount entry={entry} isLarge />
                         <ConvertedAmount entry={entry} variant="bodyLarge" />
                     </WrapRow>
                     <RateNote entry={entry} earnedDate={entry.earnedDate} />

@@ -7,7 +7,7 @@ import { TouchableRipple } from "react-native-paper";
 import { Caption } from "../../components/AppText";
 import { DateFlag } from "../../components/DateFlag";
 import { ConvertedAmount, EntryHeadline } from "../../components/EntryAmounts";
-import { Card, Column, Row, WrapRow } from "../../components/layout";
+import { Card, Column, WrapRow } from "../../components/layout";
 import { useAppSelector } from "../../hooks/store";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { TagTone } from "../../theme/createTheme";
@@ -55,8 +55,8 @@ export const EntryCard = memo<{ entry: Entry }>(function EntryCard({ entry }) {
             >
                 <Column $gap={6} style={{ paddingHorizontal: PANEL_PADDING, paddingVertical: 12 }}>
                     <EntryHeadline entry={entry} />
-                    <Row>
-                        <WrapRow $gap={6} style={{ flex: 1 }}>
+                    <WrapRow>
+                        <WrapRow $gap={6} style={{ flexGrow: 1, flexBasis: "58%" }}>
                             {entry.status === null ? (
                                 <Tag
                                     label={t(`kinds.${entry.kind}`)}
@@ -69,7 +69,7 @@ export const EntryCard = memo<{ entry: Entry }>(function EntryCard({ entry }) {
                             <Caption>{formatShortDate(entry.earnedDate)}</Caption>
                         </WrapRow>
                         <ConvertedAmount entry={entry} />
-                    </Row>
+                    </WrapRow>
                     <EntryDates entry={entry} />
                 </Column>
             </TouchableRipple>

@@ -77,7 +77,7 @@ export const PaywallScreen: FC = () => {
         <Screen title={t("pro.title")} leadingAction={<BackButton />}>
             <ScreenScrollView>
                 <HeroPanel>
-                    <AppText variant="headlineSmall" color="onHero">
+                    <AppText variant="titleLarge" color="onHero">
                         {t("pro.headline")}
                     </AppText>
                     <AppText color="onHero">{statusText}</AppText>
