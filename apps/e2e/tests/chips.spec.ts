@@ -1,8 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { completeFirstLaunch, openTab, tapButton } from "./pageActions";
 
-const MOVE_STEP_COUNT = 15;
-
 const getLabels = (page) => page.getByTestId("chip-label");
 
 const openChipManager = async (page) => {
@@ -28,11 +26,9 @@ const startTouch = async (page, point) => {
     };
     await sendTouch("touchStart", [point]);
     return {
-        async moveToY(targetY) {
-            for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-                await sendTouch("touchMove", [
-                    { x: point.x, y: point.y + ((targetY - point.y) * step) / MOVE_STEP_COUNT },
-                ]);
+        async moveToY(targetY, stepCount = 15) {
+            for (let step = 1; step <= stepCount; step += 1) {
+                await sendTouch("touchMove", [{ x: point.x, y: point.y + ((targetY - point.y) * step) / stepCount }]);
             }
         },
         endTouch: () => sendTouch("touchEnd", []),
@@ -74,6 +70,15 @@ test("the third chip dragged to the top stays there after a reload and on the fo
 
 test("the first chip can be dragged to the end", async ({ page }) => {
     await dragChip(page, 0, 2);
+
+    await expect(getLabels(page)).toHaveText(["Blog", "Commissions", "Video"]);
+});
+
+test("a chip that is dragged quickly past the end goes last", async ({ page }) => {
+    const touch = await touchHandle(page, 0);
+
+    await touch.moveToY(800, 3);
+    await touch.endTouch();
 
     await expect(getLabels(page)).toHaveText(["Blog", "Commissions", "Video"]);
 });

@@ -1,20 +1,19 @@
 import type { Chip } from "@gigtally/core";
 import { moveChip, setChipArchived } from "@gigtally/redux";
-import { type FC, type ReactElement, useRef, useState } from "react";
+import { type FC, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { EmptyState } from "../../components/EmptyState";
 import type { PopupMenuItem } from "../../components/PopupMenu";
 import { useToast } from "../../components/ToastProvider";
 import { useAppDispatch } from "../../hooks/store";
-import { useServices } from "../../hooks/useServices";
 import { ChipRow, HANDLE_COLUMN } from "./ChipRow";
-
-/** Settles a drop in about 130 ms. The library's default spring takes over half a second. */
-const DROP_SPRING = { damping: 20, mass: 0.2, stiffness: 500, energyThreshold: 1e-3 };
+import { useChipDrag } from "./useChipDrag";
+import { useDropPastEnd } from "./useDropPastEnd";
 
 /** Lets the end of the list scroll clear of the toast and the home indicator. */
-const CONTENT_STYLE = { paddingTop: 4, paddingBottom: 180 };
+const FOOTER_STYLE = { paddingBottom: 180 };
 
 interface ChipListProps {
     chips: Chip[];
@@ -26,14 +25,8 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const showToast = useToast();
-    const { haptics } = useServices();
-    // The id, not the index, identifies the dragged chip, because a sync can change the list during a drag.
-    const draggedChipId = useRef<string | undefined>(undefined);
-
-    // The list resets its drag state only when a key changes. Without a new key after a drop at the starting position,
-    // the next drag of that row would be offset by the distance scrolled in between.
-    const [keyVersions, setKeyVersions] = useState<Record<string, number>>({});
-    const rows = chips.map((chip) => ({ chip, key: `${chip.id}:${keyVersions[chip.id] ?? 0}` }));
+    const [footerHeight, setFooterHeight] = useState(0);
+    const receiveAnimatedValues = useDropPastEnd(chips.length, footerHeight);
 
     const moveToIndex = (chip: Chip, toIndex: number): void => {
         const fromIndex = chips.indexOf(chip);
@@ -64,55 +57,26 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
         ];
     };
 
-    const beginDrag = (index: number): void => {
-        draggedChipId.current = chips[index]?.id;
-        haptics.playImpactFeedback();
-    };
-
-    const signalPositionChange = (): void => {
-        if (draggedChipId.current !== undefined) {
-            haptics.playSelectionFeedback();
-        }
-    };
-
-    // The store updates synchronously, so the list has its new order in the frame in which the row lands.
-    const endDrag = ({ from, to }: { from: number; to: number }): void => {
-        const chip = chips.find(({ id }) => id === draggedChipId.current);
-        draggedChipId.current = undefined;
-        if (chip === undefined) {
-            return;
-        }
-        if (from === to) {
-            setKeyVersions({ ...keyVersions, [chip.id]: (keyVersions[chip.id] ?? 0) + 1 });
-        } else {
-            moveToIndex(chip, to);
-        }
-    };
+    const dragProps = useChipDrag(chips, moveToIndex);
 
     return (
         <DraggableFlatList
             testID="chip-list"
-            data={rows}
-            // Every row stays mounted and measured, so a drag can cross the whole list.
-            initialNumToRender={rows.length}
-            keyExtractor={({ key }) => key}
+            {...dragProps}
+            onAnimValInit={receiveAnimatedValues}
             renderItem={({ item: { chip }, drag, isActive }) => (
                 <ChipRow chip={chip} actions={getRowActions(chip)} isLifted={isActive} onDragStart={drag} />
             )}
-            onDragBegin={beginDrag}
-            onPlaceholderIndexChange={signalPositionChange}
-            onDragEnd={endDrag}
-            activationDistance={5}
             dragHitSlop={{ right: -HANDLE_COLUMN.edgeDistance, width: HANDLE_COLUMN.width }}
-            animationConfig={DROP_SPRING}
-            autoscrollThreshold={64}
-            autoscrollSpeed={160}
             containerStyle={{ flex: 1 }}
-            contentContainerStyle={CONTENT_STYLE}
             ListEmptyComponent={
                 <EmptyState icon="tag-outline" title={t("chips.empty")} message={t("chips.emptyHint")} />
             }
-            ListFooterComponent={footer}
+            ListFooterComponent={
+                <View style={FOOTER_STYLE} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+                    {footer}
+                </View>
+            }
         />
     );
 };
