@@ -16,17 +16,12 @@ export const useChipDrag = (chips: readonly Chip[], onMove: (chip: Chip, toIndex
     const draggedChipId = useRef<string | undefined>(undefined);
     const scrollOffset = useRef(0);
     const outerScrollOffset = useSharedValue(0);
-    const [keyVersions, setKeyVersions] = useState<Record<string, number>>({});
-
-    // A row that kept its key would show its drag offset at its new position for one frame. A new key is also what
-    // makes the library reset its drag state after a drop at the starting position.
-    const renewKeys = (affectedChips: readonly Chip[]): void => {
-        const renewedVersions = affectedChips.map(({ id }) => [id, (keyVersions[id] ?? 0) + 1]);
-        setKeyVersions({ ...keyVersions, ...Object.fromEntries(renewedVersions) });
-    };
+    // Part of every key. A row that kept its key after a drop would show its drag offset at its new position for one
+    // frame. New keys also make the library reset its drag state after a drop at the starting position.
+    const [dropCount, setDropCount] = useState(0);
 
     return {
-        data: chips.map((chip) => ({ chip, key: `${chip.id}:${keyVersions[chip.id] ?? 0}` })),
+        data: chips.map((chip) => ({ chip, key: `${chip.id}:${dropCount}` })),
         keyExtractor: ({ key }) => key,
         // Every row stays mounted and measured, so a drag can cross the whole list.
         initialNumToRender: chips.length,
@@ -53,7 +48,7 @@ export const useChipDrag = (chips: readonly Chip[], onMove: (chip: Chip, toIndex
         onDragEnd({ from, to }) {
             const chip = chips.find(({ id }) => id === draggedChipId.current);
             draggedChipId.current = undefined;
-            renewKeys(chips.slice(Math.min(from, to), Math.max(from, to) + 1));
+            setDropCount(dropCount + 1);
             if (chip !== undefined && from !== to) {
                 onMove(chip, to);
             }
