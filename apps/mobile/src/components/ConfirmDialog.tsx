@@ -1,7 +1,7 @@
 import type { FC, PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Dialog, Portal } from "react-native-paper";
+import { Dialog, Modal, Portal } from "react-native-paper";
 import { useTheme } from "styled-components/native";
 import { AppButton } from "./AppButton";
 import { AppText } from "./AppText";
@@ -32,10 +32,14 @@ export const ConfirmDialog: FC<PropsWithChildren<ConfirmDialogProps>> = ({
     const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
     return (
         <Portal>
-            <Dialog
+            {/* Paper's Dialog wraps this Modal, but cannot translate the overlay's label. */}
+            <Modal
+                overlayAccessibilityLabel={t("common.close")}
                 visible
                 onDismiss={onCancel}
-                style={{
+                contentContainerStyle={{
+                    marginHorizontal: 24,
+                    borderRadius: 28,
                     marginBottom: keyboardHeight,
                     backgroundColor: colors.background,
                     borderWidth: 1,
@@ -55,7 +59,7 @@ export const ConfirmDialog: FC<PropsWithChildren<ConfirmDialogProps>> = ({
                         onPress={onConfirm}
                     />
                 </Dialog.Actions>
-            </Dialog>
+            </Modal>
         </Portal>
     );
 };

@@ -20,7 +20,7 @@ const Segment = styled(TouchableRipple)<{ $isSelected: boolean; $isFirst: boolea
     padding: 4px;
     border-left-width: ${({ $isFirst }) => ($isFirst ? 0 : 1)}px;
     border-left-color: ${({ theme }) => theme.colors.outline};
-    background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.secondaryContainer : theme.colors.background)};
+    background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? "secondaryContainer" : "background"]};
 `;
 
 /** Unlike Paper's SegmentedButtons, it has 48 dp touch targets and wraps a long label. */

@@ -19,8 +19,9 @@ export const SwitchRow: FC<SwitchRowProps> = ({ label, description, value, isDis
             {description !== undefined && <Caption>{description}</Caption>}
         </Fill>
         <Switch
-            aria-label={label}
-            aria-disabled={isDisabled}
+            accessible
+            accessibilityLabel={label}
+            accessibilityState={{ disabled: isDisabled }}
             hitSlop={12}
             value={value}
             disabled={isDisabled}

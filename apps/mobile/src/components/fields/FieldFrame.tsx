@@ -34,7 +34,12 @@ export const FieldFrame: FC<PropsWithChildren<FieldProps>> = ({ label, isRequire
             </AppText>
         </LabelBackground>
         {error !== undefined && (
-            <AppText variant="bodySmall" color="error" aria-live="polite" style={{ paddingHorizontal: 14 }}>
+            <AppText
+                variant="bodySmall"
+                color="error"
+                accessibilityLiveRegion="polite"
+                style={{ paddingHorizontal: 14 }}
+            >
                 {error}
             </AppText>
         )}
