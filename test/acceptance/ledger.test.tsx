@@ -1,5 +1,6 @@
 import { STARTER_CHIP_IDS } from "@gigtally/core";
 import * as entryAmounts from "@gigtally/mobile/src/components/EntryAmounts";
+import { screen } from "@testing-library/react-native";
 import { buildEntry } from "../builders";
 import { advanceTime, renderApp, restartApp, returnToAppAt } from "../renderApp";
 import {
@@ -121,6 +122,14 @@ it("updates flags at midnight", async () => {
     await advanceTime(30_000);
 
     expectText("Overdue · May 12");
+});
+
+it("mounts only the cards near the viewport", async () => {
+    screen.unmount();
+
+    await renderApp({ entries: Array.from({ length: 10_000 }, () => buildEntry()) });
+
+    expect(screen.getAllByTestId("entry-card").length).toBeLessThan(30);
 });
 
 it("renders only the edited card again", async () => {

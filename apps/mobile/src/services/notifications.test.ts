@@ -1,8 +1,19 @@
 import * as ExpoNotifications from "expo-notifications";
 import { createNotifications } from "./notifications";
 
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications");
+// An automatic mock would load the package, whose Android modules jest-expo does not provide.
+jest.mock("expo-notifications", () => ({
+    SchedulableTriggerInputTypes: { DATE: "date" },
+    addNotificationResponseReceivedListener: jest.fn(),
+    cancelScheduledNotificationAsync: jest.fn(),
+    clearLastNotificationResponse: jest.fn(),
+    getAllScheduledNotificationsAsync: jest.fn(),
+    getLastNotificationResponse: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+}));
 
 const reminder = { id: "a:payment", entryId: "a", title: "Logo", body: "Due", fireAt: "2024-05-17T00:00:00.000Z" };
 const response = { notification: { request: { content: { data: { entryId: "a" } } } } };
