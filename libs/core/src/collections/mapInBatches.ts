@@ -1,6 +1,6 @@
 const BATCH_SIZE = 250;
 
-/** Calls mapBatch on consecutive slices of items, and yields to the event loop between them so the screen can update. */
+/** Calls mapBatch on consecutive slices of items, and yields between them so that the screen can update. */
 export const mapInBatches = async <Item, Result>(
     items: readonly Item[],
     mapBatch: (batch: Item[]) => Result

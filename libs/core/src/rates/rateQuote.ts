@@ -39,7 +39,7 @@ export const getEntryRateQuote = (entry: ConvertibleEntry, context: ConversionCo
     return date === null || quote === null ? null : { ...quote, date, state: getRateState(entry) };
 };
 
-/** For an entry without a rate, returns the currency that its snapshot lacks, or null if a fetch can still supply it. */
+/** For an entry without a rate, returns the currency that its snapshot lacks, or null if a fetch is pending. */
 export const getMissingRateCurrency = (entry: ConvertibleEntry, context: ConversionContext): string | null => {
     if (getEntryRateDate(entry, context) === null && getRateState(entry) !== "fixed") {
         return null;

@@ -23,9 +23,10 @@ const PDF_RECEIPT_PIXELS = 1000;
 const getPdfLabels = (state: RootState, { range, basis }: ExportSelection): PdfLabels => {
     const t = getTranslator(selectLanguage(state));
     const locale = selectFormatLocale(state);
+    const rangeText = `${formatDate(range.startDate, locale)} – ${formatDate(range.endDate, locale)}`;
     return {
         title: t("pdf.title"),
-        subtitle: `${formatDate(range.startDate, locale)} – ${formatDate(range.endDate, locale)} · ${t(`export.bases.${basis}`)}`,
+        subtitle: `${rangeText} · ${t(`export.bases.${basis}`)}`,
         totals: { ...t("bases", { returnObjects: true }), expenses: t("pdf.expenses"), net: t(`pdf.net.${basis}`) },
         totalsNote: t("pdf.totalsNote"),
         columns: {

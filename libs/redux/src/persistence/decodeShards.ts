@@ -18,8 +18,8 @@ const hasField = (data: unknown, field: string): boolean => typeof data === "obj
 const isRecordList = (data: unknown, keyField: string): boolean =>
     Array.isArray(data) && data.every((record) => hasField(record, keyField));
 
-/** Checks the outline only. Fields were validated when they entered, and validating them again would slow each start. */
-const OUTLINE_CHECKS: Record<ShardName, (data: unknown) => boolean> = {
+/** Checks structure only. Fields were validated on input, and validating them again would slow each start. */
+const STRUCTURE_CHECKS: Record<ShardName, (data: unknown) => boolean> = {
     snapshots: (data) => isRecordList(data, "date"),
     rates: (data) => hasField(data, "latestSnapshot"),
     chips: (data) => isRecordList(data, "id"),
@@ -37,7 +37,7 @@ export const decodeShards = (texts: ReadonlyMap<string, string>, migrations: rea
         try {
             const name = getShardName(key);
             const data = parseShard(key, text, migrations);
-            if (!OUTLINE_CHECKS[name](data)) {
+            if (!STRUCTURE_CHECKS[name](data)) {
                 throw new Error(`data of shard ${key} is not a ${name} value`);
             }
             shards.push({ name, data });

@@ -6,7 +6,7 @@ import type { AppThunk } from "../types";
 import { selectReminderNotifications } from "./selectors";
 import { permissionChecked } from "./slice";
 
-/** Names the channel in the app's language and reads the permission, which the user can change in the system settings. */
+/** Names the channel in the app's language and reads the permission, which can change in the system settings. */
 export const prepareNotifications =
     (): AppThunk<Promise<void>> =>
     async (dispatch, getState, { notifications }) => {

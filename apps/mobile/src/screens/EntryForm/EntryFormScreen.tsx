@@ -49,7 +49,7 @@ export const EntryFormScreen: FC<RootScreenProps<"EntryForm">> = ({ route, navig
     }, [saveResult, navigation, showToast, t]);
 
     const submitFields = async (fields: EntryFields): Promise<void> => {
-        // After a failed write the store already holds the earlier submission, which is then what a change is relative to.
+        // After a failed write the store already holds the earlier submission, so fields is compared with the store.
         const initialFields = saveResult === "failed" ? null : initialEntry;
         const submission = { entryId, fields, initialFields, receiptChanges: receipts.changes };
         setSaveResult(await dispatch(saveEntry(submission)).catch(() => "failed" as const));
