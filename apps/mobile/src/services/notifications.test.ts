@@ -3,6 +3,7 @@ import { createNotifications } from "./notifications";
 
 // An automatic mock would load the package, whose Android modules jest-expo does not provide.
 jest.mock("expo-notifications", () => ({
+    AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DATE: "date" },
     addNotificationResponseReceivedListener: jest.fn(),
     cancelScheduledNotificationAsync: jest.fn(),
