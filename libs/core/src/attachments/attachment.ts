@@ -37,6 +37,10 @@ export const createAttachment = (fields: Pick<Attachment, "id" | "entryId" | "by
 
 export const createAttachmentTombstone = (attachment: Attachment): Attachment => ({ ...attachment, deleted: true });
 
+/** Returns attachment as a tombstone if its entry is one. */
+export const inheritEntryDeletion = (attachment: Attachment, entry: { deleted: boolean } | undefined): Attachment =>
+    entry?.deleted ? createAttachmentTombstone(attachment) : attachment;
+
 /** Returns the attachments that an entry has once changes is saved. */
 export const applyReceiptChanges = (savedAttachments: readonly Attachment[], changes: ReceiptChanges): Attachment[] => {
     const savedIds = savedAttachments.map(({ id }) => id);

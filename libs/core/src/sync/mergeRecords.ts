@@ -1,5 +1,5 @@
 import isEqual from "fast-deep-equal";
-import { type Attachment, createAttachmentTombstone } from "../attachments";
+import { type Attachment, inheritEntryDeletion } from "../attachments";
 import { type Entry, ENTRY_FIELD_UNITS } from "../entries";
 import { getEuroRate, type RateSnapshot } from "../rates";
 import type { LedgerRecords } from "../records";
@@ -81,7 +81,7 @@ export const mergeRecords = (recordSets: readonly LedgerRecords[]): LedgerRecord
         entries: [...entries.values()].map((entry) => rereadFixedRate(entry, snapshots)),
         chips: [...mergeByKey(getLists("chips"), getRecordId, mergeFields).values()],
         attachments: [...attachments.values()].map((attachment) =>
-            entries.get(attachment.entryId)?.deleted ? createAttachmentTombstone(attachment) : attachment
+            inheritEntryDeletion(attachment, entries.get(attachment.entryId))
         ),
         fixedSnapshots: [...snapshots.values()],
     };

@@ -1,4 +1,4 @@
-import { RECEIPT_DIRECTORY } from "@gigtally/core";
+import { inheritEntryDeletion, RECEIPT_DIRECTORY } from "@gigtally/core";
 import { appLaunched } from "../device/slice";
 import { recordsUpserted } from "../records/actions";
 import type { StartListening } from "../types";
@@ -14,7 +14,11 @@ export const addAttachmentListeners = (startListening: StartListening): void => 
         actionCreator: appLaunched,
         effect: async (_action, { dispatch, getState, extra: { cacheFiles } }) => {
             cacheFiles.listFiles(RECEIPT_DIRECTORY).forEach((path) => cacheFiles.deleteFile(path));
-            await dispatch(deleteTombstoneFiles(Object.values(getState().attachments.entities)));
+            // An interrupted delete can store an entry's tombstone without those of its attachments.
+            const attachments = Object.values(getState().attachments.entities).map((attachment) =>
+                inheritEntryDeletion(attachment, getState().entries.entities[attachment.entryId])
+            );
+            await dispatch(deleteTombstoneFiles(attachments));
         },
     });
 };
