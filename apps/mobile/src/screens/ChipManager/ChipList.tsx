@@ -10,7 +10,7 @@ import { useToast } from "../../components/ToastProvider";
 import { useAppDispatch } from "../../hooks/store";
 import { ChipRow, HANDLE_COLUMN } from "./ChipRow";
 import { useChipDrag } from "./useChipDrag";
-import { useDropPastEnd } from "./useDropPastEnd";
+import { useDropTarget } from "./useDropTarget";
 
 /** Lets the end of the list scroll clear of the toast and the home indicator. */
 const FOOTER_STYLE = { paddingBottom: 180 };
@@ -26,7 +26,7 @@ export const ChipList: FC<ChipListProps> = ({ chips, footer, onRename }) => {
     const dispatch = useAppDispatch();
     const showToast = useToast();
     const [footerHeight, setFooterHeight] = useState(0);
-    const receiveAnimatedValues = useDropPastEnd(chips.length, footerHeight);
+    const receiveAnimatedValues = useDropTarget(chips.length, footerHeight);
 
     const moveToIndex = (chip: Chip, toIndex: number): void => {
         const fromIndex = chips.indexOf(chip);
